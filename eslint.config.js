@@ -1,0 +1,27 @@
+const expo = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+const globals = require("globals");
+
+module.exports = defineConfig([
+  { ignores: ["dist", "android", "ios", ".expo", "test-results", "bench/.work"] },
+  expo,
+  {
+    rules: {
+      eqeqeq: "error",
+      "no-unused-vars": ["error", { argsIgnorePattern: "^_" }],
+    },
+  },
+  { files: ["**/*.test.js", "testing/**"], languageOptions: { globals: globals.jest } },
+  {
+    files: ["*.config.*", "*.test.js", "{bench,e2e,plugins,scripts,testing}/**"],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    files: ["domain/*.js"],
+    ignores: ["**/*.test.js"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["react*", "expo*", "../*"] }],
+      "no-restricted-properties": ["error", { object: "Date", property: "now" }],
+    },
+  },
+]);
