@@ -1,0 +1,43 @@
+// Gregorian dates as "YYYY-MM-DD" strings. A date is never an instant, so no zone can move it.
+
+const DAY_MS = 86_400_000;
+const DAYS_IN_MONTH = [0, 31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
+const DAYS_BEFORE_MONTH = [0, 0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334];
+
+const twoDigitsAt = (text, index) =>
+  (text.charCodeAt(index) - 48) * 10 + text.charCodeAt(index + 1) - 48;
+
+export const yearOf = (date) => twoDigitsAt(date, 0) * 100 + twoDigitsAt(date, 2);
+export const monthOf = (date) => twoDigitsAt(date, 5);
+export const dayOf = (date) => twoDigitsAt(date, 8);
+
+const isLeapYear = (year) => year % 4 === 0 && (year % 100 !== 0 || year % 400 === 0);
+
+export const daysInMonth = (year, month) =>
+  month === 2 && isLeapYear(year) ? 29 : DAYS_IN_MONTH[month];
+
+/** Days since the calendar's start. Only differences between two of these mean anything. */
+export function dayNumber(year, month, day) {
+  const past = year - 1;
+  const leapDays = (past >> 2) - ((past / 100) | 0) + ((past / 400) | 0);
+  const thisLeapDay = month > 2 && isLeapYear(year) ? 1 : 0;
+  return past * 365 + leapDays + DAYS_BEFORE_MONTH[month] + thisLeapDay + day;
+}
+
+const pad = (number, width) => String(number).padStart(width, "0");
+
+export const joinDate = (year, month, day) => `${pad(year, 4)}-${pad(month, 2)}-${pad(day, 2)}`;
+
+export const isRealDate = (date) =>
+  typeof date === "string" &&
+  /^\d{4}-\d\d-\d\d$/.test(date) &&
+  dayOf(date) >= 1 &&
+  dayOf(date) <= daysInMonth(yearOf(date), monthOf(date));
+
+export const isLeapDay = (date) => date.endsWith("-02-29");
+
+/** For libraries that want a Date. Read it back in UTC. */
+export const noonUtc = (date) => new Date(`${date}T12:00:00Z`);
+
+export const addDays = (date, days) =>
+  new Date(noonUtc(date).getTime() + days * DAY_MS).toISOString().slice(0, 10);
