@@ -1,0 +1,29 @@
+// The one place where the time and the zone enter the app.
+
+import { getCalendars } from "expo-localization";
+
+import { wallTimeAt } from "../domain/zonedTime.js";
+
+const MINUTE_MS = 60_000;
+
+export function readClock() {
+  const instant = Date.now();
+  const zone = getCalendars()[0].timeZone;
+  return { instant, zone, wallTime: wallTimeAt(instant, zone) };
+}
+
+/** Calls back as each minute begins. One long timer to midnight would miss a change of clock or zone. */
+export function onEachMinute(callback) {
+  let timer;
+  function waitForNext() {
+    timer = setTimeout(
+      () => {
+        waitForNext();
+        callback();
+      },
+      MINUTE_MS - (Date.now() % MINUTE_MS),
+    );
+  }
+  waitForNext();
+  return () => clearTimeout(timer);
+}

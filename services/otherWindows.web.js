@@ -1,0 +1,11 @@
+import { RECORDS } from "../domain/records.js";
+import { storageKey } from "./storage.js";
+
+const RECORD_KEYS = Object.keys(RECORDS).map(storageKey);
+
+// Without this, a second tab's next save would overwrite what the first one added.
+export function onStoredElsewhere(callback) {
+  const listener = ({ key }) => RECORD_KEYS.includes(key) && callback();
+  window.addEventListener("storage", listener);
+  return () => window.removeEventListener("storage", listener);
+}
