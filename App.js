@@ -1,0 +1,41 @@
+import { useFonts } from "expo-font";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider, useDispatch, useSelector } from "react-redux";
+
+import Toast from "./components/ui/Toast.js";
+import ScreenStack from "./navigation/ScreenStack.js";
+import { followDevice } from "./store/lifecycle.js";
+import { MUST_WAIT_FOR_FONTS } from "./theme/textScale";
+import { FONT_FILES } from "./theme/typefaces.js";
+
+function Launch() {
+  const dispatch = useDispatch();
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const hasRecords = useSelector((state) => state.storage.loaded);
+  const isReady = hasRecords && Boolean(fontsLoaded || fontError || !MUST_WAIT_FOR_FONTS);
+
+  useEffect(() => dispatch(followDevice()), [dispatch]);
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <StatusBar style="dark" />
+      <ScreenStack />
+      <Toast />
+    </SafeAreaProvider>
+  );
+}
+
+export default function App({ store }) {
+  return (
+    <Provider store={store}>
+      <Launch />
+    </Provider>
+  );
+}

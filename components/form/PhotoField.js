@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+
+import { palette, space } from "../../theme/index.js";
+import Avatar from "../people/Avatar.js";
+import ButtonGroup from "../ui/ButtonGroup.js";
+import Card from "../ui/Card.js";
+import PlainButton from "../ui/PlainButton.js";
+import Section from "../ui/Section.js";
+import { useIsCramped } from "../ui/useIsCramped.js";
+import FieldError from "./FieldError.js";
+
+export default function PhotoField({ name, photo }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("photo.title")}>
+      <Card style={[styles.card, useIsCramped() && styles.stacked]}>
+        <View>
+          <Avatar name={name} photoPath={photo.path} newPhotoUri={photo.newUri} />
+          {photo.isBusy && (
+            <ActivityIndicator
+              aria-label={t("photo.title")}
+              color={palette.accent}
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
+        <View style={styles.actions}>
+          <ButtonGroup>
+            <PlainButton
+              fill="tint"
+              label={t("photo.camera")}
+              onPress={() => photo.pick("camera")}
+            />
+            <PlainButton
+              fill="tint"
+              label={t("photo.library")}
+              onPress={() => photo.pick("library")}
+            />
+            {Boolean(photo.path ?? photo.newUri) && (
+              <PlainButton
+                fill="tint"
+                tone="danger"
+                label={t("photo.remove")}
+                onPress={photo.remove}
+              />
+            )}
+          </ButtonGroup>
+        </View>
+      </Card>
+      <FieldError error={photo.error} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: space.snug },
+  stacked: { flexDirection: "column", alignItems: "flex-start" },
+  actions: { flexShrink: 1, maxWidth: "100%" },
+});

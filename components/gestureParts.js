@@ -1,0 +1,4 @@
+// Everything built on the gesture and animation libraries, as one lazily loaded bundle.
+// Given two bundles, Metro would load the libraries that they share at launch.
+export { default as DragList } from "./people/DragList.js";
+export { default as SheetPanel } from "./ui/SheetPanel.js";

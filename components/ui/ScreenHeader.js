@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { corner, sizes, space } from "../../theme/index.js";
+import AppText from "./AppText.js";
+import IconButton from "./IconButton.js";
+import { useIsCramped } from "./useIsCramped.js";
+
+/** `start` replaces the back button. */
+export default function ScreenHeader({ title, start, end }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isCramped = useIsCramped();
+
+  return (
+    <View style={[styles.header, isCramped && styles.wrapped]}>
+      <View style={!isCramped && styles.side}>
+        {start ?? (
+          <IconButton
+            icon="chevron-back"
+            label={t("action.back")}
+            onPress={navigation.goBack}
+            style={styles.back}
+          />
+        )}
+      </View>
+      {title && (
+        <AppText variant="header" role="heading" centered>
+          {title}
+        </AppText>
+      )}
+      <View
+        style={[
+          !isCramped && styles.side,
+          styles.end,
+          start && !end && !isCramped && styles.counterweight,
+        ]}
+      >
+        {end}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: sizes.header,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.tight,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.tight,
+  },
+  wrapped: { flexWrap: "wrap", rowGap: space.hair },
+  side: { flexGrow: 1, minWidth: sizes.target, alignItems: "flex-start" },
+  end: { flexGrow: 1, alignItems: "flex-end" },
+  // About as wide as a text button, to centre the title while there is room.
+  counterweight: { flexBasis: 80, flexShrink: 100, minWidth: 0 },
+  back: { borderRadius: corner.medium },
+});

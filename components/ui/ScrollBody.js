@@ -1,0 +1,20 @@
+import { ScrollView, StyleSheet } from "react-native";
+
+import { space } from "../../theme/index.js";
+import { scrollStyles } from "./Screen.js";
+import StorageBanner from "./StorageBanner.js";
+
+export default function ScrollBody({ children, ...props }) {
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[scrollStyles.content, styles.spaced]}
+      {...props}
+    >
+      <StorageBanner />
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ spaced: { gap: space.gutter } });

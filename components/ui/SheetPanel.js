@@ -1,0 +1,84 @@
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Modal, Pressable, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corner, palette, sizes, space } from "../../theme/index.js";
+import AppText from "./AppText.js";
+
+// The library's own handle and background are read out, in English, as sliders.
+const Handle = () => <View style={styles.handle} />;
+const Background = ({ style }) => <View style={[style, styles.background]} />;
+
+export default function SheetPanel({ title, draggableContent = true, onClose, children }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The Modal traps focus, and closes on Android's Back and on Escape.
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <Pressable
+          role="button"
+          aria-label={t("action.close")}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <BottomSheet
+          // Otherwise VoiceOver sees one element and none of the content.
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={draggableContent}
+          topInset={insets.top + sizes.target}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View style={[styles.content, { paddingBottom: insets.bottom + space.wide }]}>
+              <AppText variant="title" role="heading" aria-level={2}>
+                {title}
+              </AppText>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  background: {
+    borderTopLeftRadius: corner.sheet,
+    borderTopRightRadius: corner.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: {
+    width: 42,
+    height: 4,
+    alignSelf: "center",
+    marginVertical: space.snug,
+    borderRadius: corner.round,
+    backgroundColor: palette.soft,
+  },
+  content: {
+    width: "100%",
+    maxWidth: sizes.page,
+    alignSelf: "center",
+    gap: space.snug,
+    paddingHorizontal: 22,
+  },
+});

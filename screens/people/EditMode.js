@@ -1,0 +1,90 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { BackHandler, Platform } from "react-native";
+import { useDispatch, useSelector } from "react-redux";
+
+import ArrangeRow from "../../components/people/ArrangeRow.js";
+import { useArrangement } from "../../components/people/useArrangement.js";
+import { deferred } from "../../components/ui/deferred.js";
+import GradientButton from "../../components/ui/GradientButton.js";
+import PlainButton from "../../components/ui/PlainButton.js";
+import Screen from "../../components/ui/Screen.js";
+import ScreenFooter from "../../components/ui/ScreenFooter.js";
+import ScreenHeader from "../../components/ui/ScreenHeader.js";
+import { announce } from "../../services/accessibility";
+import { deletePeople } from "../../store/peopleActions.js";
+import { selectSortedPeople } from "../../store/selectors.js";
+import { peopleArranged } from "../../store/slices/peopleSlice.js";
+
+const DragList = deferred(async () => (await import("../../components/gestureParts.js")).DragList);
+
+export default function EditMode({ onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { people, selected, deletedIds, hasMoved, move, toggle, deleteSelected } = useArrangement(
+    useSelector(selectSortedPeople),
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const back = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => back.remove();
+    }, [onClose]),
+  );
+
+  function handleStep(id, step) {
+    const from = people.findIndex((person) => person.id === id);
+    if (!move(from, from + step)) return;
+    announce(t("arrange.moved", { place: from + step + 1, total: people.length }));
+  }
+
+  function handleDone() {
+    if (hasMoved) dispatch(peopleArranged(people.map(({ id }) => id)));
+    if (deletedIds.length > 0) dispatch(deletePeople(deletedIds));
+    onClose();
+  }
+
+  const renderRow = (person, lift, isLifted) => (
+    <ArrangeRow
+      person={person}
+      isSelected={selected.has(person.id)}
+      isLifted={isLifted}
+      onToggle={toggle}
+      onLift={lift}
+      onStep={handleStep}
+    />
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        start={<PlainButton label={t("action.cancel")} onPress={onClose} />}
+        end={
+          <PlainButton
+            label={t("action.done")}
+            fill="accent"
+            tone="onAccent"
+            onPress={handleDone}
+          />
+        }
+      />
+
+      <DragList people={people} renderRow={renderRow} onMove={move} />
+
+      {selected.size > 0 && (
+        <ScreenFooter>
+          <GradientButton
+            label={t("arrange.delete", { selected: selected.size })}
+            tone="danger"
+            onPress={deleteSelected}
+          />
+        </ScreenFooter>
+      )}
+    </Screen>
+  );
+}

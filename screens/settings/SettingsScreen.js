@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+import { useDispatch, useSelector } from "react-redux";
+
+import BlockedBanner from "../../components/settings/BlockedBanner.js";
+import NextReminderRow from "../../components/settings/NextReminderRow.js";
+import SystemSwitches from "../../components/settings/SystemSwitches.js";
+import TimeRow from "../../components/settings/TimeRow.js";
+import ChoiceList from "../../components/ui/ChoiceList.js";
+import LinkRow from "../../components/ui/LinkRow.js";
+import RowGroup from "../../components/ui/RowGroup.js";
+import Screen from "../../components/ui/Screen.js";
+import ScreenHeader from "../../components/ui/ScreenHeader.js";
+import ScrollBody from "../../components/ui/ScrollBody.js";
+import Section from "../../components/ui/Section.js";
+import SwitchRow from "../../components/ui/SwitchRow.js";
+import { EARLY_OFFSETS } from "../../domain/records.js";
+import { selectFormats, selectIsBlocked, selectSettings } from "../../store/selectors.js";
+import { settingsChanged } from "../../store/slices/reminderSettingsSlice.js";
+
+export default function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const settings = useSelector(selectSettings);
+  const formats = useSelector(selectFormats);
+  const isBlocked = useSelector(selectIsBlocked);
+  const setUntil = useSelector((state) => state.session.setUntil);
+  const change = (name) => (value) => dispatch(settingsChanged({ [name]: value }));
+
+  return (
+    <Screen>
+      <ScreenHeader title={t("settings.title")} />
+      <ScrollBody>
+        {isBlocked && <BlockedBanner />}
+        <Section
+          title={t("settings.section")}
+          footnote={setUntil && t("settings.setUntil", { date: formats.date(setUntil) })}
+        >
+          <RowGroup>
+            <SwitchRow
+              icon="notifications-outline"
+              title={t("reminders.title")}
+              value={settings.enabled}
+              onChange={change("enabled")}
+            />
+            <TimeRow value={settings.timeOfDay} onChange={change("timeOfDay")} />
+            <NextReminderRow />
+          </RowGroup>
+        </Section>
+        <Section title={t("settings.early")} footnote={t("settings.alwaysTwo")}>
+          <ChoiceList
+            label={t("settings.early")}
+            choices={EARLY_OFFSETS}
+            labelOf={(days) => t(`settings.offset${days}`)}
+            value={settings.earlyOffsetDays}
+            onChoose={change("earlyOffsetDays")}
+          />
+        </Section>
+        <SystemSwitches />
+        <RowGroup>
+          <LinkRow
+            icon="trash-outline"
+            title={t("deleted.title")}
+            onPress={() => navigation.navigate("Deleted")}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+export const palette = {
+  page: "#EBF4FF",
+  card: "#FFFFFF",
+  tint: "#F3F7FF",
+  soft: "#DCE8FF",
+  line: "#E3E9F3",
+  ink: "#092B56",
+  quiet: "#5A6888",
+  accent: "#1359F4",
+  accentLight: "#2F6DF6",
+  onAccent: "#FFFFFF",
+  danger: "#CC1E27",
+  success: "#2F7551",
+  fieldBorder: "#708CC6",
+  // Too pale for text.
+  decoration: "#4E83F7",
+  scrim: "rgba(9, 43, 86, 0.42)",
+};
+
+export const space = { hair: 4, tight: 8, snug: 12, base: 16, gutter: 20, wide: 24, section: 32 };
+
+export const corner = { small: 10, medium: 14, control: 20, card: 22, sheet: 30, round: 999 };
+
+export const sizes = { target: 48, button: 56, field: 58, header: 64, disc: 38, page: 560 };
+
+export const shadow = {
+  card: "0 6px 16px rgba(9, 43, 86, 0.05)",
+  raised: "0 8px 18px rgba(9, 43, 86, 0.16)",
+  accent: "0 6px 12px rgba(19, 89, 244, 0.22)",
+};
+
+// [weight, size, line height, most that the user's text size may multiply it by]
+export const typeScale = {
+  display: ["serif", 32, 40, 1.25],
+  hero: ["bold", 28, 35, 1.5],
+  title: ["bold", 20, 28, 1.6],
+  header: ["bold", 19, 26, 1.6],
+  button: ["semibold", 17, 22],
+  label: ["bold", 16, 22],
+  strong: ["semibold", 16, 22],
+  input: ["medium", 17, 24],
+  body: ["medium", 16, 23],
+  action: ["semibold", 15, 20],
+  caption: ["semibold", 14, 19],
+  secondary: ["medium", 14, 20],
+  // These sit in circles of a fixed size.
+  initials: ["bold", 18, 24, 1],
+  largeInitials: ["serif", 40, 50, 1],
+};
