@@ -30,9 +30,10 @@ export const enterForeground =
 /** Reads the records again, keeping unsaved changes, and writes whatever is still unsaved. */
 export const retryStorage =
   () =>
-  async (_dispatch, _getState, { persistence }) => {
+  async (_dispatch, _getState, { persistence, requestSync }) => {
     await persistence.load();
     await persistence.save();
+    requestSync();
   };
 
 export const acceptDamage =

@@ -44,6 +44,16 @@ jest.mock("expo-notifications/build/NotificationChannelGroupManager", () => ({})
 // It registers for push on import, and warns because Jest looks like Expo Go.
 jest.mock("expo-notifications/build/DevicePushTokenAutoRegistration.fx", () => ({}));
 
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker",
+  () => ({}),
+);
+jest.mock(
+  "@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker",
+  () => ({}),
+);
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,

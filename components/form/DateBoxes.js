@@ -1,6 +1,6 @@
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSelector } from "react-redux";
 
 import { EARLIEST_BIRTH_DATE } from "../../domain/birthDate.js";
@@ -14,6 +14,11 @@ import AppText from "../ui/AppText.js";
 import Icon from "../ui/Icon.js";
 import TextBox from "../ui/TextBox.js";
 
+// react-native-web selects after a timeout, by when a fast typist's next digit is in the box.
+const SELECT_ON_FOCUS = Platform.select({
+  web: { onFocus: ({ target }) => target.select() },
+  default: { selectTextOnFocus: true },
+});
 const BOX_WIDTHS = { day: 58, month: 58, year: 76 };
 
 /** `ref.focus(box)` focuses that box, or the first. */
@@ -69,7 +74,7 @@ export default function DateBoxes({
               invalid={box === invalidBox}
               inputMode="numeric"
               autoComplete="off"
-              selectTextOnFocus
+              {...SELECT_ON_FOCUS}
               submitBehavior="submit"
               blurOnSubmit={false}
               onChangeText={(text) => handleText(box, text)}

@@ -5,14 +5,17 @@ import { corner, palette, sizes, space } from "../../theme/index.js";
 import { useTextStyle } from "./AppText.js";
 
 /** For words, pass `defaultValue`: `value` and `maxLength` break East Asian composition on iOS. */
-export default function TextBox({ label, invalid, style, onBlur, ...props }) {
+export default function TextBox({ label, invalid, style, onFocus, onBlur, ...props }) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <TextInput
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={palette.quiet}
-      onFocus={() => setIsFocused(true)}
+      onFocus={(event) => {
+        setIsFocused(true);
+        onFocus?.(event);
+      }}
       onBlur={() => {
         setIsFocused(false);
         onBlur?.();

@@ -52,7 +52,9 @@ export default function PersonFormScreen({ navigation, route }) {
 
   async function save(afterwards) {
     // The second tap of a double tap meets the blank form that the first one left.
-    if (!form.isChanged && performance.now() - lastSavedAt.current < DOUBLE_TAP_MS) return;
+    if (!form.isChanged && performance.now() - lastSavedAt.current < DOUBLE_TAP_MS) {
+      return fields.current.focus("name");
+    }
     const { saved, field, error } = await form.submit();
     if (field) {
       fields.current.focus(field, error.box);

@@ -1,0 +1,39 @@
+import { MIA } from "../testing/people.js";
+import { expect, test } from "./app.js";
+
+test("a notification fires at its time, opens the person and arms next year's", async ({
+  app,
+  page,
+}) => {
+  await app.open({ now: "2025-05-10T08:58-04:00", people: [MIA] });
+  await expect.poll(app.pendingTimes).toEqual(["2025-05-10T09:00", "2026-05-09T09:00"]);
+  await page.clock.fastForward("01:00");
+  expect(await app.shown()).toEqual([]);
+  await page.clock.fastForward("01:00");
+  expect(await app.shown()).toEqual(["Mia's birthday: Mia turns 7 today"]);
+
+  await page.evaluate(() => window.lastNotification.onclick());
+  await expect(app.text("Born May 10, 2018")).toBeVisible();
+  await page.clock.fastForward("00:10");
+  await expect.poll(app.pendingTimes).toEqual(["2026-05-09T09:00", "2026-05-10T09:00"]);
+  expect(await app.shown()).toHaveLength(1);
+});
+
+test("the browser's own permission is honoured on return to the page", async ({ app, context }) => {
+  await context.grantPermissions([]);
+  await app.open({ answer: null, people: [MIA] });
+  await app.row("Mia").click();
+  await expect(app.text("Notifications blocked")).toBeVisible();
+  await context.grantPermissions(["notifications"]);
+  await app.foreground();
+  await expect(app.text("May 9, 2025 at 9:00 AM")).toBeVisible();
+});
+
+test("a dismissed prompt is not shown again", async ({ app, page }) => {
+  await app.open({ answer: "default" });
+  await app.add("Mia", "2018-05-10");
+  await page.reload();
+  await app.press("Settings");
+  await expect(app.text("Notifications blocked")).toBeVisible();
+  expect(await app.prompts()).toBe(1);
+});

@@ -1,0 +1,41 @@
+import { MIA } from "../testing/people.js";
+import { expect, test } from "./app.js";
+
+test("corrupt data is reported and kept, and the app carries on", async ({ app, page }) => {
+  await app.open({ raw: [["birthdays/people", "{broken"]] });
+  await expect(app.text("Some saved data could not be read")).toBeVisible();
+  await app.press("Retry");
+  await app.press("Continue");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect(await page.evaluate(() => localStorage["birthdays/people/damaged/1"])).toBe("{broken");
+});
+
+test("a failed write shows until Retry succeeds", async ({ app, page }) => {
+  await app.open();
+  await page.evaluate(() => {
+    window.realSetItem = Storage.prototype.setItem;
+    Storage.prototype.setItem = () => {
+      throw new Error("Full");
+    };
+  });
+  await app.press("Add");
+  await app.fillPerson("Mia", "2018-05-10");
+  await app.press("Save");
+  await expect(app.text("Changes not saved")).toBeVisible();
+  await expect(app.row("Mia")).toBeVisible();
+
+  await page.evaluate(() => void (Storage.prototype.setItem = window.realSetItem));
+  await app.press("Retry");
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect(await app.stored("people")).toHaveLength(1);
+  await expect.poll(app.pending).toHaveLength(2);
+});
+
+test("a second tab sees what the first one saves", async ({ app, context }) => {
+  await app.open({ people: [MIA] });
+  const other = await context.newPage();
+  await other.goto("/");
+  await expect(other.getByTestId("person-row")).toHaveCount(1);
+  await app.add("Noah", "2021-03-16");
+  await expect(other.getByTestId("person-row")).toHaveCount(2);
+});

@@ -1,0 +1,148 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { AccessibilityInfo, Modal, TextInput } from "react-native";
+
+import { MIA, person } from "../../testing/people.js";
+import { isAndroid, phone, storedData } from "../../testing/phone.js";
+import { field, openApp, press, type, wait } from "../../testing/renderApp.js";
+
+const { focus } = TextInput.prototype;
+const focusedLabel = () => focus.mock.contexts.at(-1).props["aria-label"];
+const boxes = () => ["Month", "Day", "Year"].map((label) => field(label).props.value);
+
+/** Opens the system's picker. Gives its props, and a function that confirms a date in it. */
+async function openPicker() {
+  const open = isAndroid && jest.spyOn(DateTimePickerAndroid, "open").mockImplementation();
+  await press("Choose from a calendar");
+  const props = isAndroid ? open.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  async function confirm(date) {
+    act(() => props.onValueChange({}, date));
+    if (!isAndroid) await press("Done");
+  }
+  return { props, confirm };
+}
+
+async function openForm(records) {
+  const app = await openApp(records);
+  await press("Add");
+  return app;
+}
+
+async function openEditor(saved) {
+  await openApp({ people: [saved] });
+  await press(new RegExp(`^${saved.name}`));
+  await press("Edit");
+}
+
+test("Mia is added with the native picker, and her two reminders are pending", async () => {
+  await openForm();
+  type("Name", "Mia");
+  const { props, confirm } = await openPicker();
+  expect(props).toMatchObject({
+    timeZoneName: "UTC",
+    minimumDate: new Date("1900-01-01T12:00Z"),
+    maximumDate: new Date("2025-03-15T12:00Z"),
+    ...(isAndroid ? { startOnYearSelection: true } : { display: "spinner" }),
+  });
+  await confirm(new Date("2018-05-10T12:00Z"));
+  expect(boxes()).toEqual(["05", "10", "2018"]);
+
+  await press("Save");
+  expect(
+    screen.getByRole("button", { name: "Mia, 6 years, 10 months, 5 days. Birthday: in 56 days" }),
+  ).toBeOnTheScreen();
+  expect(phone.prompts).toBe(1);
+  expect([...phone.requests.values()].map(({ content }) => content.body)).toEqual([
+    "Mia turns 7 tomorrow",
+    "Mia turns 7 today",
+  ]);
+});
+
+test("an old date does not slip a day through Edit, the picker and Save", async () => {
+  phone.zone = "Europe/Madrid";
+  await openEditor(person("Rosa", "1969-07-27"));
+  const { props, confirm } = await openPicker();
+  expect(props.value).toEqual(new Date("1969-07-27T12:00Z"));
+  await confirm(props.value);
+  await press("Save");
+  expect(storedData("people")).toMatchObject([
+    { birthDate: "1969-07-27", updatedAt: expect.stringMatching(/^2025-03/) },
+  ]);
+});
+
+test("a date that a picker lets through is still checked", async () => {
+  await openForm();
+  await (await openPicker()).confirm(new Date("1899-12-31T12:00Z"));
+  expect(screen.getByText("The date of birth cannot be before 1900.")).toBeOnTheScreen();
+});
+
+test("a name, eight digits and Save are enough, and a double tap makes one person", async () => {
+  await openForm();
+  expect(field("Name").props.autoFocus).toBe(true);
+  type("Name", "Oma");
+  fireEvent(field("Name"), "submitEditing");
+  for (const digit of "03051938") type(focusedLabel(), field(focusedLabel()).props.value + digit);
+
+  const save = screen.getByRole("button", { name: "Save" });
+  fireEvent.press(save);
+  fireEvent.press(save);
+  await wait();
+  expect(storedData("people")).toMatchObject([{ name: "Oma", birthDate: "1938-03-05" }]);
+  expect(phone.prompts).toBe(1);
+});
+
+test("words are never rewritten while they are being composed", async () => {
+  await openForm();
+  for (const label of ["Name", "Notes"]) {
+    type(label, "김ㅁ");
+    const { value, maxLength, defaultValue } = field(label).props;
+    expect({ value, maxLength, defaultValue }).toEqual({ defaultValue: "" });
+  }
+  expect(field("Name").props.autoCorrect).toBe(false);
+});
+
+test("under a screen reader focus stays put, and Save announces and focuses the first error", async () => {
+  AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(true);
+  await openForm();
+  type("Name", "Oma");
+  focus.mockClear();
+  type("Month", "03");
+  expect(focus).not.toHaveBeenCalled();
+
+  await press("Save");
+  expect(focusedLabel()).toBe("Day");
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringMatching(/^The date is incomplete/),
+  );
+});
+
+test("a birth date that travel has put after today does not block other edits", async () => {
+  await openEditor(person("Baby", "2025-03-16"));
+  type("Name", "Lena");
+  await press("Save");
+  expect(storedData("people")[0].name).toBe("Lena");
+});
+
+describe("leaving a changed form", () => {
+  test("by the system's Back asks first, and Back then closes only the question", async () => {
+    const app = await openForm({ people: [MIA] });
+    type("Name", "Noah");
+    await app.pressSystemBack();
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+    await app.pressSystemBack();
+    await press("Discard");
+    expect(screen.queryByText("New person")).toBeNull();
+    expect(storedData("people")).toEqual([MIA]);
+  });
+
+  test("by Cancel discards at once", async () => {
+    await openForm();
+    type("Name", "Noah");
+    await press("Cancel");
+    expect(screen.queryByText("New person")).toBeNull();
+    expect(storedData("people")).toBeUndefined();
+  });
+});

@@ -1,0 +1,141 @@
+import { screen } from "@testing-library/react-native";
+import * as ImagePicker from "expo-image-picker";
+
+import { MIA } from "../../testing/people.js";
+import { failOn, isAndroid, phone, repair, storedData } from "../../testing/phone.js";
+import { field, openApp, press, type } from "../../testing/renderApp.js";
+
+jest.mock("expo-image-picker", () => ({
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(),
+}));
+
+// A file here is just its upright size.
+jest.mock("expo-image-manipulator", () => ({
+  SaveFormat: { JPEG: "jpeg" },
+  ImageManipulator: {
+    manipulate(uri) {
+      const { files } = require("../../testing/phone.js").phone;
+      let size = files.get(uri);
+      const context = {
+        resize({ width, height }) {
+          const scale = width ? width / size.width : height / size.height;
+          size = { width: size.width * scale, height: size.height * scale };
+          return context;
+        },
+        async renderAsync() {
+          if (!size.width) throw new Error("Not an image");
+          const saveAsync = async () => {
+            files.set(`${uri}.small`, size);
+            return { uri: `${uri}.small` };
+          };
+          return { ...size, saveAsync };
+        },
+      };
+      return context;
+    },
+  },
+}));
+
+const OLD_FILE = "file:///app-1/documents/photos/old.jpg";
+const files = () => [...phone.files.keys()];
+
+function offer(launcher, size) {
+  phone.files.set("file:///cache/original", size);
+  launcher.mockResolvedValueOnce({ canceled: false, assets: [{ uri: "file:///cache/original" }] });
+}
+
+async function editMia() {
+  phone.files.set(OLD_FILE, {});
+  await openApp({ people: [{ ...MIA, photoPath: "old.jpg" }] });
+  await press(/^Mia/);
+  await press("Edit");
+}
+
+test.each([
+  [
+    { width: 3024, height: 4032 },
+    { width: 768, height: 1024 },
+  ],
+  [
+    { width: 2048, height: 1024 },
+    { width: 1024, height: 512 },
+  ],
+  [
+    { width: 300, height: 200 },
+    { width: 300, height: 200 },
+  ],
+])("a photo of %j is kept as %j, and replaces the old file", async (original, kept) => {
+  await editMia();
+  offer(ImagePicker.launchCameraAsync, original);
+  await press("Take photo");
+  await press("Save");
+  const { photoPath } = storedData("people")[0];
+  expect([...phone.files]).toEqual([[`file:///app-1/documents/photos/${photoPath}`, kept]]);
+});
+
+test("Cancel leaves no new file, and keeps the old photo", async () => {
+  await editMia();
+  offer(ImagePicker.launchImageLibraryAsync, { width: 10, height: 10 });
+  await press("Choose photo");
+  await press("Cancel");
+  expect(files()).toEqual([OLD_FILE]);
+  expect(storedData("people")[0].photoPath).toBe("old.jpg");
+});
+
+test("a denied camera or an unreadable image gives a message, and the form still saves", async () => {
+  await editMia();
+  ImagePicker.requestCameraPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await press("Take photo");
+  expect(screen.getByText(/^The camera is blocked/)).toBeOnTheScreen();
+  offer(ImagePicker.launchImageLibraryAsync, {});
+  await press("Choose photo");
+  expect(screen.getByText(/^That photo could not be opened/)).toBeOnTheScreen();
+
+  await press("Remove photo");
+  await press("Save");
+  expect(storedData("people")[0].photoPath).toBeNull();
+  expect(files()).toEqual([]);
+});
+
+test("a photo that cannot be stored keeps the form open for another try", async () => {
+  await editMia();
+  offer(ImagePicker.launchImageLibraryAsync, { width: 10, height: 10 });
+  await press("Choose photo");
+  failOn("copy");
+  await press("Save");
+  expect(screen.getByText(/^The photo could not be stored/)).toBeOnTheScreen();
+  repair();
+  await press("Save");
+  expect(storedData("people")[0].photoPath).not.toBe("old.jpg");
+});
+
+test("a photo is found after an update moves the app's folder", async () => {
+  phone.documents = "file:///app-2/documents";
+  await openApp({ people: [{ ...MIA, photoPath: "old.jpg" }] });
+  expect(screen.getByTestId("photo", { includeHiddenElements: true }).props.source).toEqual([
+    { uri: "file:///app-2/documents/photos/old.jpg" },
+  ]);
+});
+
+test("only Android, which can kill the app behind the camera, brings the form back", async () => {
+  await openApp();
+  await press("Add");
+  type("Name", "Noah");
+  type("Year", "2021-03-16");
+  ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await press("Take photo");
+  screen.unmount();
+
+  offer(ImagePicker.getPendingResultAsync, { width: 10, height: 10 });
+  await openApp();
+  expect(phone.storage.has("birthdays/parkedDraft")).toBe(false);
+  if (!isAndroid) return expect(screen.queryByText("New person")).toBeNull();
+  expect(field("Name").props.defaultValue).toBe("Noah");
+  await press("Save");
+  expect(storedData("people")).toMatchObject([
+    { name: "Noah", birthDate: "2021-03-16", photoPath: expect.any(String) },
+  ]);
+});
