@@ -14,8 +14,9 @@ test("a failed write shows until Retry succeeds", async ({ app, page }) => {
   await app.open();
   await page.evaluate(() => {
     window.realSetItem = Storage.prototype.setItem;
-    Storage.prototype.setItem = () => {
-      throw new Error("Full");
+    Storage.prototype.setItem = function (key, text) {
+      if (key.startsWith("birthdays/")) throw new Error("Full");
+      window.realSetItem.call(this, key, text);
     };
   });
   await app.press("Add");

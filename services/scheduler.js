@@ -1,4 +1,4 @@
-// The phone's ReminderScheduler. docs/reminders.md describes the interface.
+// The phone's ReminderScheduler. docs/reminders.md lists the interface.
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getInstallationTimeAsync } from "expo-application";
