@@ -69,8 +69,7 @@ test("Delete Now and Empty All ask first", async ({ app, page }) => {
   await expect.poll(() => app.stored("people")).toEqual([]);
 });
 
-// Known fault, listed in the README: these fail today, and the report shows them as skipped.
-test.describe.fixme("in a list of 60", () => {
+test.describe("in a list of 60", () => {
   test.use({ hasTouch: true });
 
   const savedOrder = async (app) => {
@@ -118,18 +117,28 @@ test.describe.fixme("in a list of 60", () => {
   test("a second drag, after scrolling back, lands too", async ({ app, page }) => {
     await scrollTo(app, page, 30);
     await dragRow(page, "P30", "P32");
-    await scrollTo(app, page, 27);
-    await dragRow(page, "P30", "P25");
-    expect(await savedOrder(app)).toEqual(moved(30, 25));
+    await scrollTo(app, page, 29);
+    await dragRow(page, "P30", "P27");
+    expect(await savedOrder(app)).toEqual(moved(30, 27));
+  });
+
+  test("a handle that was only tapped does not upset the next drag", async ({ app, page }) => {
+    await app.press("Reorder P03");
+    await page.getByRole("checkbox", { name: "P04" }).check();
+    await scrollTo(app, page, 12);
+    const hold = () => expect(app.row("P00")).toBeInViewport({ ratio: 1 });
+    await dragRow(page, "P12", "P09", { beyond: -150, hold });
+    expect(await savedOrder(app)).toEqual(moved(12, 0));
   });
 
   test("the last row, held at the top edge, scrolls all the way up", async ({ app, page }) => {
     await scrollTo(app, page, 59);
     const hold = async () => {
       await expect(app.row("P00")).toBeInViewport({ ratio: 1, timeout: 45_000 });
+      await expect(app.row("P59")).toBeInViewport();
       await page.waitForTimeout(500);
     };
-    await dragRow(page, "P59", "P52", { beyond: -150, hold });
+    await dragRow(page, "P59", "P52", { touch: true, beyond: -150, hold });
     expect(await savedOrder(app)).toEqual(moved(59, 0));
   });
 });
