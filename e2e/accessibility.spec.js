@@ -21,7 +21,9 @@ function layoutFaults() {
     const range = document.createRange();
     range.selectNodeContents(element);
     const text = range.getBoundingClientRect();
-    const box = (element.closest("button, [role=switch]") ?? element).getBoundingClientRect();
+    const box = (
+      element.closest("button, [role=switch]") ?? element.parentElement
+    ).getBoundingClientRect();
     const [left, right] = [Math.max(0, box.left), Math.min(window.innerWidth, box.right)];
     if (text.width > 0 && (text.left < left - 6 || text.right > right + 6))
       faults.push(`Clipped: ${element.textContent}`);
@@ -49,7 +51,9 @@ async function tour({ app, page }, language, check) {
     await check(name);
   };
   const lookAtSheet = async (name) => {
-    await page.getByRole("dialog").getByRole("heading").click({ trial: true });
+    const heading = page.getByRole("dialog").getByRole("heading");
+    await expect(heading).toBeInViewport();
+    await (await heading.elementHandle()).waitForElementState("stable");
     await look(name);
     await page.keyboard.press("Escape");
   };
@@ -114,7 +118,7 @@ for (const [locale, language, order] of [
   ["fr-FR", "fr", "Jour Mois Année"],
 ]) {
   test.describe(locale, () => {
-    test.use({ locale, viewport: { width: 360, height: 740 } });
+    test.use({ locale, viewport: { width: 360, height: 740 }, deviceScaleFactor: 2 });
 
     test("is translated, and nothing is clipped or too small", async ({ app, page }, testInfo) => {
       await tour({ app, page }, language, async (name) => {

@@ -12,6 +12,7 @@ import FieldError from "./FieldError.js";
 
 export default function PhotoField({ name, photo }) {
   const { t } = useTranslation();
+  const shared = { fill: "tint", style: styles.action };
   return (
     <Section title={t("photo.title")}>
       <Card style={[styles.card, useIsCramped() && styles.stacked]}>
@@ -28,18 +29,18 @@ export default function PhotoField({ name, photo }) {
         <View style={styles.actions}>
           <ButtonGroup>
             <PlainButton
-              fill="tint"
+              {...shared}
               label={t("photo.camera")}
               onPress={() => photo.pick("camera")}
             />
             <PlainButton
-              fill="tint"
+              {...shared}
               label={t("photo.library")}
               onPress={() => photo.pick("library")}
             />
             {Boolean(photo.path ?? photo.newUri) && (
               <PlainButton
-                fill="tint"
+                {...shared}
                 tone="danger"
                 label={t("photo.remove")}
                 onPress={photo.remove}
@@ -55,6 +56,7 @@ export default function PhotoField({ name, photo }) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", padding: space.snug },
-  stacked: { flexDirection: "column", alignItems: "flex-start" },
-  actions: { flexShrink: 1, maxWidth: "100%" },
+  stacked: { flexDirection: "column", alignItems: "stretch" },
+  actions: { flexGrow: 1, flexShrink: 1 },
+  action: { flexGrow: 1 },
 });

@@ -5,26 +5,33 @@ import AppText from "../ui/AppText.js";
 import { useIsCramped } from "../ui/useIsCramped.js";
 import Avatar from "./Avatar.js";
 
-/** Avatar, name and a second line, with `children` at the end, or below when text is large. */
+/** Avatar, name and a second line that ends in `children`. The name has the whole width. */
 export default function PersonLine({ person, detail, children }) {
-  const isCramped = useIsCramped();
   return (
-    <View style={[styles.line, isCramped && styles.stacked]}>
+    <View style={[styles.line, useIsCramped() && styles.stacked]}>
       <Avatar name={person.name} photoPath={person.photoPath} />
-      <View style={[styles.texts, isCramped && styles.fullWidth]}>
+      <View style={styles.texts}>
         <AppText variant="label">{person.name}</AppText>
-        <AppText variant="action" tone="quiet">
-          {detail}
-        </AppText>
+        <View style={styles.details}>
+          <AppText variant="action" tone="quiet">
+            {detail}
+          </AppText>
+          {children}
+        </View>
       </View>
-      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexGrow: 1, flexShrink: 1, flexDirection: "row", alignItems: "center", gap: space.snug },
-  stacked: { flexWrap: "wrap", rowGap: space.tight },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
-  fullWidth: { flexBasis: "auto" },
+  stacked: { flexDirection: "column", alignItems: "stretch", gap: space.hair },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  details: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: space.hair,
+  },
 });

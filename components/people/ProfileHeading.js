@@ -9,11 +9,15 @@ import Pill from "../ui/Pill.js";
 import { useIsCramped } from "../ui/useIsCramped.js";
 import Avatar from "./Avatar.js";
 
+// Beside the photo, a word this long would be broken in two.
+const LONG_WORD = /\S{11}/;
+
 export default function ProfileHeading({ person, age }) {
   const { t } = useTranslation();
   const formats = useSelector(selectFormats);
+  const isStacked = useIsCramped() || LONG_WORD.test(person.name);
   return (
-    <View style={[styles.heading, useIsCramped() && styles.stacked]}>
+    <View style={[styles.heading, isStacked && styles.stacked]}>
       <Avatar name={person.name} photoPath={person.photoPath} large />
       <View style={styles.texts}>
         <AppText variant="hero" role="heading">

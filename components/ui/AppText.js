@@ -29,6 +29,6 @@ const tones = StyleSheet.create(
 
 const styles = StyleSheet.create({
   // Lets a word longer than its row wrap instead of running off the screen.
-  text: { flexShrink: 1, maxWidth: "100%" },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
   centered: { textAlign: "center" },
 });

@@ -16,8 +16,8 @@ export default function Pill({ label, fill = "tint", tone = "accent" }) {
 const styles = StyleSheet.create({
   pill: {
     maxWidth: "100%",
-    paddingHorizontal: space.snug,
-    paddingVertical: 6,
+    paddingHorizontal: 10,
+    paddingVertical: space.hair,
     borderRadius: corner.medium,
   },
 });

@@ -12,6 +12,7 @@ export default function ScreenHeader({ title, start, end }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isCramped = useIsCramped();
+  const hasCounterweight = Boolean(start) && !end && !isCramped;
 
   return (
     <View style={[styles.header, isCramped && styles.wrapped]}>
@@ -30,15 +31,8 @@ export default function ScreenHeader({ title, start, end }) {
           {title}
         </AppText>
       )}
-      <View
-        style={[
-          !isCramped && styles.side,
-          styles.end,
-          start && !end && !isCramped && styles.counterweight,
-        ]}
-      >
-        {end}
-      </View>
+      {hasCounterweight && <View style={styles.counterweight} />}
+      <View style={[!isCramped && !hasCounterweight && styles.side, styles.end]}>{end}</View>
     </View>
   );
 }
@@ -56,6 +50,6 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, minWidth: sizes.target, alignItems: "flex-start" },
   end: { flexGrow: 1, alignItems: "flex-end" },
   // About as wide as a text button, to centre the title while there is room.
-  counterweight: { flexBasis: 80, flexShrink: 100, minWidth: 0 },
+  counterweight: { flexGrow: 100, maxWidth: 72 },
   back: { borderRadius: corner.medium },
 });
