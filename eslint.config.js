@@ -3,7 +3,7 @@ const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
 module.exports = defineConfig([
-  { ignores: ["dist", "android", "ios", ".expo", "test-results", "bench/.work"] },
+  { ignores: ["**/dist", "android", "ios", "**/.expo", "test-results"] },
   expo,
   {
     rules: {

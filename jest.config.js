@@ -13,8 +13,6 @@ const project = (platform, tests) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: [`<rootDir>/**/${tests}`],
-  testPathIgnorePatterns: ["/node_modules/", "/bench/"],
-  modulePathIgnorePatterns: ["<rootDir>/bench/.work"],
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join("|")})`],
   moduleNameMapper: {
     "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src/index.tsx",
