@@ -11,6 +11,9 @@ import { followDevice } from "./store/lifecycle.js";
 import { MUST_WAIT_FOR_FONTS } from "./theme/textScale";
 import { FONT_FILES } from "./theme/typefaces.js";
 
+// A browser has no metrics at first, and without any the provider holds back its children.
+const UNMEASURED = { insets: { top: 0, right: 0, bottom: 0, left: 0 } };
+
 function Launch() {
   const dispatch = useDispatch();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -24,7 +27,7 @@ function Launch() {
 
   if (!isReady) return null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
       <StatusBar style="dark" />
       <ScreenStack />
       <Toast />

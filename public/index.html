@@ -23,5 +23,9 @@
   </head>
   <body>
     <div id="root"></div>
+    <script>
+      // The browser's date and zone data is slow to load. This loads it while the bundle is parsed.
+      new Intl.DateTimeFormat(undefined, { hour: "numeric" }).format();
+    </script>
   </body>
 </html>

@@ -7,6 +7,8 @@ import { personSaved } from "./slices/peopleSlice.js";
 
 // Long enough for the system to deliver a reminder before the sync replaces it.
 const DELIVERY_GRACE_MS = 5000;
+// At launch the list is drawn first. Meanwhile the last sync's reminders still stand.
+export const LAUNCH_GRACE_MS = 250;
 
 const whenChanged =
   (...selectors) =>
@@ -35,7 +37,13 @@ export function startListeners(listen, { persistence, requestSync }) {
     effect: persistence.save,
   });
 
-  listen({ predicate: whenChanged(...PLAN_INPUTS), effect: requestSync });
+  listen({
+    predicate: whenChanged(...PLAN_INPUTS),
+    async effect(_action, { getOriginalState, delay }) {
+      if (!getOriginalState().storage.loaded) await delay(LAUNCH_GRACE_MS);
+      requestSync();
+    },
+  });
 
   // Corrupt settings hold back the sync, and someone who saves a person expects reminders.
   listen({

@@ -1,5 +1,6 @@
 import { createSyncQueue } from "../services/syncQueue.js";
 import { enterForeground } from "../store/lifecycle.js";
+import { LAUNCH_GRACE_MS } from "../store/listeners.js";
 import { savePerson } from "../store/peopleActions.js";
 import { createAppStore } from "../store/store.js";
 import { storageEntries } from "./people.js";
@@ -24,6 +25,7 @@ export async function launch(scheduler) {
     return result;
   }
   await run(enterForeground());
+  await settle(LAUNCH_GRACE_MS);
   return {
     ...store,
     run,

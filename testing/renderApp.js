@@ -3,6 +3,7 @@ import { AppState, BackHandler } from "react-native";
 
 import App from "../App.js";
 import { scheduler } from "../services/scheduler.js";
+import { LAUNCH_GRACE_MS } from "../store/listeners.js";
 import { newStore, seed, settle } from "./launch.js";
 
 export const wait = (ms) => act(() => settle(ms));
@@ -34,12 +35,12 @@ export async function openApp(records = {}, appState = "active") {
 
   seed(records);
   render(<App store={newStore(scheduler)} />);
-  await wait();
+  await wait(LAUNCH_GRACE_MS);
 
   return {
     async foreground() {
       act(() => appStateListeners.forEach((listener) => listener("active")));
-      await wait();
+      await wait(LAUNCH_GRACE_MS);
     },
     async pressSystemBack() {
       act(() => void [...backListeners].reverse().some((listener) => listener()));

@@ -2,12 +2,14 @@ import { Lora_700Bold } from "@expo-google-fonts/lora/700Bold";
 import { PlusJakartaSans_500Medium } from "@expo-google-fonts/plus-jakarta-sans/500Medium";
 import { PlusJakartaSans_600SemiBold } from "@expo-google-fonts/plus-jakarta-sans/600SemiBold";
 import { PlusJakartaSans_700Bold } from "@expo-google-fonts/plus-jakarta-sans/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { StyleSheet } from "react-native";
 
 import { typeScale } from "./index.js";
 import { familyNamed, scalable } from "./textScale";
 
 export const FONT_FILES = {
+  ...Ionicons.font,
   "birthdays-serif": Lora_700Bold,
   "birthdays-medium": PlusJakartaSans_500Medium,
   "birthdays-semibold": PlusJakartaSans_600SemiBold,
