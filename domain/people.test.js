@@ -66,6 +66,7 @@ test.each([
   ["Søren", "soren", true],
   ["Łucja", "luc", true],
   ["O’Neil", "o'n", true],
+  ["Anne–Marie\u00a0Roy", "anne-marie r", true],
   ["Mia  Berg", " mia b", true],
   ["Mia", "ｍｉａ", true],
   ["ガク", "ｶﾞ", true],

@@ -1,8 +1,8 @@
 import { readBirthDate } from "./birthDate.js";
 import { cleanName, hasVisibleText } from "./names.js";
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_NAME_LENGTH = 60;
+const MAX_NOTES_LENGTH = 2000;
 export const MAX_PEOPLE = 5000;
 // Android cannot read back a stored value of more than about 2 MB.
 const MAX_STORED_BYTES = 1_800_000;

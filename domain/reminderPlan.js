@@ -4,7 +4,7 @@ import { ascending } from "./sorting.js";
 import { datePart, resolveWallTime } from "./zonedTime.js";
 
 // iOS keeps no more than this many.
-export const MAX_PENDING = 64;
+const MAX_PENDING = 64;
 
 function kindsFor({ earlyOffsetDays }) {
   const always = [

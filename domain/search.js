@@ -10,6 +10,8 @@ const PLAIN_LETTERS = {
   ς: "σ",
   "’": "'",
   "‘": "'",
+  "\u2010": "-",
+  "–": "-",
 };
 
 // Hangul is compared as the keys that type it, because while a syllable is half typed its last
@@ -37,7 +39,7 @@ const REPLACEMENTS = Object.fromEntries(
 );
 
 /** Text with case, accents, width and spacing evened out. */
-export const foldForSearch = (text) =>
+const foldForSearch = (text) =>
   text
     .normalize("NFKD")
     .toLowerCase()

@@ -4,7 +4,6 @@ import { DateTime } from "luxon";
 // because Date on Hermes keeps the zone that the app started in.
 
 export const datePart = (wallTime) => wallTime.slice(0, 10);
-export const timePart = (wallTime) => wallTime.slice(11);
 
 const wallTimeOf = (dateTime) => dateTime.toISO().slice(0, 16);
 

@@ -122,6 +122,16 @@ test.describe("in a list of 60", () => {
     expect(await savedOrder(app)).toEqual(moved(30, 27));
   });
 
+  test("a drag lands after rows above it were deleted", async ({ app, page }) => {
+    await scrollTo(app, page, 20);
+    for (const name of ["P18", "P19"]) await page.getByRole("checkbox", { name }).check();
+    await app.press("Delete (2)");
+    await scrollTo(app, page, 20);
+    await dragRow(page, "P22", "P17");
+    const kept = (names) => names.filter((name) => !["P18", "P19"].includes(name));
+    expect(kept(await savedOrder(app))).toEqual(kept(moved(22, 17)));
+  });
+
   test("a handle that was only tapped does not upset the next drag", async ({ app, page }) => {
     await app.press("Reorder P03");
     await page.getByRole("checkbox", { name: "P04" }).check();
