@@ -39,5 +39,8 @@ export const isLeapDay = (date) => date.endsWith("-02-29");
 /** For libraries that want a Date. Read it back in UTC. */
 export const noonUtc = (date) => new Date(`${date}T12:00:00Z`);
 
+/** The same for an "HH:mm" time. The day means nothing. */
+export const timeInUtc = (time) => new Date(`2033-01-01T${time}:00Z`);
+
 export const addDays = (date, days) =>
   new Date(noonUtc(date).getTime() + days * DAY_MS).toISOString().slice(0, 10);

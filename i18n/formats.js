@@ -1,5 +1,7 @@
+import { noonUtc, timeInUtc } from "../domain/calendar.js";
+
 const SAMPLE_DIGITS = { year: "2033", month: "11", day: "22" };
-const SAMPLE_DATE = new Date("2033-11-22T12:00:00Z");
+const SAMPLE_DATE = noonUtc("2033-11-22");
 
 // Formats are slow to build on Hermes, so each is built on first use and kept.
 function once(build) {
@@ -25,7 +27,7 @@ export function dateOrderOf(tag) {
 function buildFormats(tag, uses24HourClock) {
   const forDates = (options) => {
     const format = dateTimeFormat(tag, options);
-    return (date) => format(new Date(`${date}T12:00:00Z`));
+    return (date) => format(noonUtc(date));
   };
   const longDate = { year: "numeric", month: "long", day: "numeric" };
   const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? "h23" : "h12";
@@ -41,7 +43,7 @@ function buildFormats(tag, uses24HourClock) {
     date: forDates(longDate),
     dateWithWeekday: forDates({ ...longDate, weekday: "long" }),
     monthAndYear: forDates({ year: "numeric", month: "long" }),
-    time: (time) => clockTime(new Date(`2033-01-01T${time}:00Z`)),
+    time: (time) => clockTime(timeInUtc(time)),
     compareNames: (a, b) => collator().compare(a, b),
     get dateStyle() {
       return dateStyle();

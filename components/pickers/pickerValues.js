@@ -1,12 +1,9 @@
-import { noonUtc } from "../../domain/calendar.js";
+import { noonUtc, timeInUtc } from "../../domain/calendar.js";
 
 // The native pickers work in UTC. In the phone's zone, old dates slip by a day.
 const MODES = {
   date: { toDate: noonUtc, fromDate: (date) => date.toISOString().slice(0, 10) },
-  time: {
-    toDate: (time) => new Date(`2033-01-01T${time}:00Z`),
-    fromDate: (date) => date.toISOString().slice(11, 16),
-  },
+  time: { toDate: timeInUtc, fromDate: (date) => date.toISOString().slice(11, 16) },
 };
 
 /** The native picker's props for a "YYYY-MM-DD" or "HH:mm" value. With no date, it opens on `max`. */
