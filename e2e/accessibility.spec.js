@@ -21,10 +21,11 @@ function layoutFaults() {
     const range = document.createRange();
     range.selectNodeContents(element);
     const text = range.getBoundingClientRect();
-    const box = (
-      element.closest("button, [role=switch]") ?? element.parentElement
-    ).getBoundingClientRect();
-    const [left, right] = [Math.max(0, box.left), Math.min(window.innerWidth, box.right)];
+    const control = element.closest("button, [role=switch]");
+    const holders = control ? [control] : [element, element.parentElement];
+    const boxes = holders.map((holder) => holder.getBoundingClientRect());
+    const left = Math.max(0, ...boxes.map((box) => box.left));
+    const right = Math.min(window.innerWidth, ...boxes.map((box) => box.right));
     if (text.width > 0 && (text.left < left - 6 || text.right > right + 6))
       faults.push(`Clipped: ${element.textContent}`);
     if (/^[a-z]+\.[a-z]\w+|{{/.test(element.textContent))

@@ -40,7 +40,7 @@ test("a saved person has every field, and is confirmed only once stored", async 
   finishWrite();
   await settle();
   expect(app.getState().session.notice).toEqual({ key: "notice.saved", values: { name: "Mia" } });
-  const now = new Date().toISOString();
+  const now = "2025-03-15T16:00:00.250Z";
   expect(JSON.parse(phone.storage.get(PEOPLE))).toEqual({
     version: 1,
     data: [{ ...MIA, createdAt: now, updatedAt: now }],
