@@ -132,6 +132,21 @@ test.describe("in a list of 60", () => {
     expect(kept(await savedOrder(app))).toEqual(kept(moved(22, 17)));
   });
 
+  // The race is lost only now and then, so it is run several times on a slowed processor.
+  test("a quick tap on a handle, just as edit mode opens, locks nothing", async ({ app, page }) => {
+    test.slow();
+    const session = await page.context().newCDPSession(page);
+    await session.send("Emulation.setCPUThrottlingRate", { rate: 3 });
+    for (let round = 0; round < 8; round += 1) {
+      await app.press("Cancel");
+      await app.press("Edit");
+      await app.press("Reorder P03");
+      const choice = page.getByRole("checkbox", { name: "P04" });
+      await choice.click({ timeout: 15_000 });
+      await expect(choice).toBeChecked();
+    }
+  });
+
   test("a handle that was only tapped does not upset the next drag", async ({ app, page }) => {
     await app.press("Reorder P03");
     await page.getByRole("checkbox", { name: "P04" }).check();
@@ -141,14 +156,19 @@ test.describe("in a list of 60", () => {
     expect(await savedOrder(app)).toEqual(moved(12, 0));
   });
 
-  test("the last row, held at the top edge, scrolls all the way up", async ({ app, page }) => {
-    await scrollTo(app, page, 59);
-    const hold = async () => {
-      await expect(app.row("P00")).toBeInViewport({ ratio: 1, timeout: 45_000 });
-      await expect(app.row("P59")).toBeInViewport();
-      await page.waitForTimeout(500);
-    };
-    await dragRow(page, "P59", "P52", { touch: true, beyond: -150, hold });
-    expect(await savedOrder(app)).toEqual(moved(59, 0));
-  });
+  for (const touch of [false, true]) {
+    test(`the last row, held at the top by ${touch ? "touch" : "mouse"}, scrolls all the way up`, async ({
+      app,
+      page,
+    }) => {
+      await scrollTo(app, page, 59);
+      const hold = async () => {
+        await expect(app.row("P00")).toBeInViewport({ ratio: 1, timeout: 45_000 });
+        await expect(app.row("P59")).toBeInViewport();
+        await page.waitForTimeout(500);
+      };
+      await dragRow(page, "P59", "P52", { touch, beyond: -150, hold });
+      expect(await savedOrder(app)).toEqual(moved(59, 0));
+    });
+  }
 });
