@@ -1,4 +1,8 @@
+import { expect } from "@playwright/test";
+
 async function centreOf(locator) {
+  // A drag that passed the screen's edge by mistake would scroll the list, and land elsewhere.
+  await expect(locator).toBeInViewport({ ratio: 1 });
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
 }

@@ -85,12 +85,15 @@ test.describe("in a list of 60", () => {
     return names;
   }
 
+  // The list lengthens as rows mount, so centring a row needs half a screen of them below it.
   async function scrollTo(app, page, index) {
-    await app.rows.first().hover();
-    const row = app.row(number(index));
-    while ((await row.count()) === 0)
-      await page.mouse.wheel(0, 600).then(() => page.waitForTimeout(100));
-    await row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    const centre = (row) => row.evaluate((element) => element.scrollIntoView({ block: "center" }));
+    const halfScreenBelow = app.row(number(Math.min(index + 5, SIXTY.length - 1)));
+    while ((await halfScreenBelow.count()) === 0) {
+      await centre(app.rows.last());
+      await page.waitForTimeout(100);
+    }
+    await centre(app.row(number(index)));
   }
 
   test.beforeEach(async ({ app }) => {
