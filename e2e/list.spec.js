@@ -69,21 +69,34 @@ test("Delete Now and Empty All ask first", async ({ app, page }) => {
   await expect.poll(() => app.stored("people")).toEqual([]);
 });
 
+async function savedOrder(app) {
+  await app.press("Done");
+  await expect(app.button("Sort: Manual")).toBeVisible();
+  const people = await app.stored("people");
+  return people.sort((a, b) => a.manualOrder - b.manualOrder).map(({ name }) => name);
+}
+
+function moved(from, to, people = SIXTY) {
+  const names = people.map(({ name }) => name);
+  names.splice(to, 0, ...names.splice(from, 1));
+  return names;
+}
+
+for (const [from, to, beyond] of [
+  [3, 0, -20],
+  [1, 4, 300],
+]) {
+  test(`row ${from} of five, flung past row ${to}, lands at that end`, async ({ app, page }) => {
+    const people = SIXTY.slice(0, 5);
+    await app.open({ people, listPrefs: { sortMode: "manual" } });
+    await app.press("Edit");
+    await dragRow(page, number(from), number(to), { steps: 2, beyond });
+    expect(await savedOrder(app)).toEqual(moved(from, to, people));
+  });
+}
+
 test.describe("in a list of 60", () => {
   test.use({ hasTouch: true });
-
-  const savedOrder = async (app) => {
-    await app.press("Done");
-    await expect(app.button("Sort: Manual")).toBeVisible();
-    const people = await app.stored("people");
-    return people.sort((a, b) => a.manualOrder - b.manualOrder).map(({ name }) => name);
-  };
-
-  function moved(from, to) {
-    const names = SIXTY.map(({ name }) => name);
-    names.splice(to, 0, ...names.splice(from, 1));
-    return names;
-  }
 
   // The list lengthens as rows mount, so centring a row needs half a screen of them below it.
   async function scrollTo(app, page, index) {
