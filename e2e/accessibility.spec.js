@@ -159,7 +159,10 @@ test.describe("with reduced motion", () => {
         requestAnimationFrame(watch);
       })();
     });
-    await app.sortBy("Name");
+    await app.press("Sort: Birthday");
+    // No click in the sheet: Playwright would scroll it into view, which moves it too.
+    await page.waitForFunction(() => window.places.size > 0);
+    await page.clock.runFor(1000);
     expect(await page.evaluate(() => window.places.size)).toBe(1);
   });
 });
